@@ -1,0 +1,2 @@
+export type OverlayMode =
+  'running' | 'paused' | 'iconified' | 'hidden' | 'stopped';
