@@ -29,7 +29,7 @@ type LocationAvailability = {
 
 /** `OverlayHost.applyNativeState` starts and stops the sensors. */
 export interface Spec extends TurboModule {
-  /** Kotlin drops events until this call. */
+  /** Kotlin queues availability changes and drops samples until this call. */
   notifyListenersReady(): void;
   hasCompass(): boolean;
   getAvailability(): LocationAvailability;

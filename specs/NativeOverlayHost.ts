@@ -52,7 +52,7 @@ type ScreenStateEvent = {
 };
 
 export interface Spec extends TurboModule {
-  /** Kotlin queues commands and stop events until this call. */
+  /** Kotlin queues every event but `onOutsideTouch` until this call. */
   notifyListenersReady(): void;
   isServiceRunning(): boolean;
   isScreenOn(): boolean;
