@@ -1,0 +1,44 @@
+import {
+  findCaptures,
+  KOTLIN_DIRECTORY,
+  listFiles,
+  MAIN_DIRECTORY,
+  readKotlin,
+  readSource,
+} from './sourceFiles';
+
+const COMPONENT_CLASS_PATTERN =
+  /^package app\.porthole(\S*)$.*^class (\w+) :\s+(?:Application|ReactActivity|Service|BroadcastReceiver|AppWidgetProvider)\(/ms;
+
+const manifest = readSource(`${MAIN_DIRECTORY}/AndroidManifest.xml`);
+
+function findComponentClassNames(): string[] {
+  return listFiles(KOTLIN_DIRECTORY, '.kt')
+    .flatMap(filePath => {
+      const match = COMPONENT_CLASS_PATTERN.exec(readSource(filePath));
+      return match ? [`${match[1]}.${match[2]}`] : [];
+    })
+    .sort();
+}
+
+describe('AndroidManifest.xml', () => {
+  it('declares exactly the component classes', () => {
+    const declaredNames = findCaptures(
+      manifest,
+      /<(?:application|activity|service|receiver)\s+android:name="(.+?)"/g,
+    );
+
+    expect(declaredNames).toEqual(findComponentClassNames());
+  });
+
+  it('has the permission for each foreground service type in use', () => {
+    const usedTypes = findCaptures(
+      readKotlin('notification/ForegroundNotification.kt'),
+      /FOREGROUND_SERVICE_TYPE_(\w+)/g,
+    );
+
+    expect(
+      findCaptures(manifest, /permission\.FOREGROUND_SERVICE_(\w+)/g),
+    ).toEqual(usedTypes);
+  });
+});

@@ -1,0 +1,101 @@
+import {serviceStateSchema} from '@/models/ServiceState';
+import {DEFAULT_SETTINGS} from '@/models/Settings';
+import {STORAGE_ID, STORAGE_KEYS} from '@/models/storageKeys';
+
+import {findCaptures, findMatches, readKotlin, readSource} from './sourceFiles';
+
+/** The string literals of the first declaration that starts with `prefix`. */
+function findModelLiterals(modelName: string, prefix: string): string[] {
+  const [[declaration]] = findMatches(
+    readSource(`src/models/${modelName}.ts`),
+    new RegExp(`${prefix}([^;\\]]+)`, 'g'),
+  );
+  return findCaptures(declaration, /'(\w+)'/g);
+}
+
+/** The first constructor argument of each enum constant in `filePath`. */
+function findKotlinEnumValues(filePath: string): string[] {
+  return findCaptures(readKotlin(filePath), /^ {4}[A-Z_]+\("(\w+)"/gm);
+}
+
+describe('values that Kotlin and TypeScript exchange', () => {
+  it('agrees on the commands', () => {
+    expect(findKotlinEnumValues('overlay/StartRequest.kt')).toEqual(
+      findModelLiterals('OverlayCommand', 'type ServiceCommand'),
+    );
+  });
+
+  it('has an intent for each notification action', () => {
+    const kotlinCommands = [
+      ...findKotlinEnumValues('overlay/StartRequest.kt'),
+      ...findCaptures(
+        readKotlin('overlay/ServiceIntents.kt'),
+        /STOP_COMMAND = "(\w+)"/g,
+      ),
+    ];
+
+    expect(kotlinCommands).toEqual(
+      expect.arrayContaining(findModelLiterals('NativeState', 'command:')),
+    );
+  });
+
+  it('agrees on the stop reasons', () => {
+    expect(findKotlinEnumValues('overlay/OverlayEvent.kt')).toEqual(
+      findModelLiterals('ServiceState', 'stopReason:'),
+    );
+  });
+
+  it('agrees on the notification priorities', () => {
+    expect(
+      findKotlinEnumValues('notification/NotificationChannels.kt'),
+    ).toEqual(findModelLiterals('Settings', 'notifPriority:'));
+  });
+
+  it('agrees on the widget states', () => {
+    expect(findKotlinEnumValues('widget/WidgetState.kt')).toEqual(
+      findModelLiterals('NativeState', 'type WidgetState'),
+    );
+  });
+
+  it('agrees on the system settings pages', () => {
+    const source = readKotlin('permissions/SystemSettingsIntents.kt');
+
+    expect(findCaptures(source, /"(\w+)" ->/g)).toEqual(
+      findModelLiterals('Permission', 'type SystemSettingsPage'),
+    );
+  });
+});
+
+describe('records that Kotlin reads', () => {
+  const source = readKotlin('StoredRecords.kt');
+
+  it('opens the MMKV instance that TypeScript writes', () => {
+    expect(source).toContain(`STORAGE_ID = "${STORAGE_ID}"`);
+  });
+
+  it.each(findMatches(source, /readField\("(\w+)", "(\w+)"\)/g))(
+    'finds %s.%s in the stored records',
+    (recordKey, fieldName) => {
+      const records = {
+        [STORAGE_KEYS.settings]: DEFAULT_SETTINGS,
+        [STORAGE_KEYS.serviceState]: serviceStateSchema.parse({}),
+      };
+
+      expect(records).toHaveProperty([recordKey, fieldName]);
+    },
+  );
+
+  it('compares with a status that TypeScript stores', () => {
+    const [status] = findCaptures(source, /RUNNING_STATUS = "(\w+)"/g);
+
+    expect(serviceStateSchema.parse({status}).status).toBe(status);
+  });
+
+  it('falls back to the default priority', () => {
+    const constantName = DEFAULT_SETTINGS.notifPriority.toUpperCase();
+
+    expect(source).toContain(
+      `DEFAULT_PRIORITY = NotificationPriority.${constantName}`,
+    );
+  });
+});
