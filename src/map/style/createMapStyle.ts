@@ -25,10 +25,15 @@ export interface MapStyleOptions {
 /** In dp. A provider's 512 px tiles then display at twice the density. */
 const RASTER_TILE_SIZE = 256;
 
-/** Terrain providers have no dark tiles, so the dark scheme dims the light ones. */
+/** Terrain tiles are light. The dark scheme inverts them and rotates their hues back. */
 const TERRAIN_PAINT: Record<ColorScheme, RasterLayerSpecification['paint']> = {
   light: {},
-  dark: {'raster-brightness-max': 0.2, 'raster-saturation': 0.4},
+  dark: {
+    'raster-brightness-min': 0.62,
+    'raster-brightness-max': 0.04,
+    'raster-hue-rotate': 195,
+    'raster-saturation': -0.15,
+  },
 };
 
 function createSource(sourceId: string, url: string): SourceSpecification {
