@@ -14,7 +14,8 @@ export function isMapSourceId(value: unknown): value is MapSourceId {
 /** MapLibre Native reports load failures only in its log. Any other message gives `null`. */
 export function parseMapLogMessage(message: string): MapLoadError | null {
   const [, tileClause, sourceId] = LOAD_FAILURE_PATTERN.exec(message) ?? [];
-  if (!isMapSourceId(sourceId)) {
+  // A request is canceled when its tile leaves the view.
+  if (!isMapSourceId(sourceId) || message.includes('Canceled')) {
     return null;
   }
   const statusMatch = HTTP_STATUS_PATTERN.exec(message);

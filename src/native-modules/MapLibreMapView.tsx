@@ -13,7 +13,7 @@ const AMBIENT_CACHE_SIZE_BYTES = 100 * 1024 * 1024;
 
 let isAmbientCacheConfigured = false;
 
-/** The limit lasts for the process. After a failure the default applies until the next mount. */
+/** The limit lasts for the process. After a failure the default applies until the next style load. */
 function configureAmbientCache(): void {
   if (isAmbientCacheConfigured) {
     return;
@@ -37,8 +37,6 @@ export default function MapLibreMapView({
   // The library serializes a style object on every render, but passes a string through.
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
-  useEffect(configureAmbientCache, []);
-
   // No cleanup: `onLog` replaces the handler, and the map stops the log when it unmounts.
   useEffect(() => {
     LogManager.onLog(({message}) => {
@@ -57,6 +55,8 @@ export default function MapLibreMapView({
       // A SurfaceView would ignore the window's opacity and rounded corners.
       androidView="texture"
       preferredFramesPerSecond={MAP_MAX_FRAMES_PER_SECOND}
+      // An effect could run before the UI thread has initialized MapLibre.
+      onDidFinishLoadingStyle={configureAmbientCache}
       dragPan={false}
       touchZoom={false}
       doubleTapZoom={false}
