@@ -10,7 +10,7 @@ const LEG_STARTS: (Waypoint & Omit<Leg, 'route'>)[] = [
   {coordinate: [71.4277, 51.1514], courseDeg: 40, cruiseSpeedKmh: 72},
   // Baraev Street.
   {coordinate: [71.4365, 51.1577], courseDeg: 40, cruiseSpeedKmh: 55},
-  // Tashenov Lane.
+  // Taha Husein Street.
   {coordinate: [71.4444, 51.1579], courseDeg: 200, cruiseSpeedKmh: 34},
   // The junction with Tashenov Street.
   {

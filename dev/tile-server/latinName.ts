@@ -44,7 +44,8 @@ export function formatLatinName(name: string): string {
     return transliterateText(properName);
   }
   const shortName =
-    GENITIVE_SURNAME_PATTERN.exec(properName)?.[1] ?? properName;
+    GENITIVE_SURNAME_PATTERN.exec(properName)?.[1] ??
+    properName.replace(/батыра$/i, 'Батыр');
   const suffix = GENERIC_TERMS.get(genericTerm.toLowerCase());
   return `${transliterateText(shortName.charAt(0).toUpperCase() + shortName.slice(1))} ${suffix}`.trim();
 }
