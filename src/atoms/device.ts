@@ -1,5 +1,6 @@
 import {atom} from 'jotai/vanilla';
 
+import type {ColorScheme} from '@/models/ColorScheme';
 import type {DisplayMetrics} from '@/models/Geometry';
 import type {LocationAvailability} from '@/models/Location';
 
@@ -12,3 +13,4 @@ export const hasCompassAtom = createInjectedAtom<boolean>('hasCompass');
 export const locationAvailabilityAtom =
   createInjectedAtom<LocationAvailability>('locationAvailability');
 export const isOnlineAtom = atom(true);
+export const systemColorSchemeAtom = atom<ColorScheme>('light');

@@ -4,13 +4,14 @@ import {resolveZoom} from '@/domain/tracking/autoZoom';
 import {createMapCamera, isSameView} from '@/map/mapCamera';
 import type {MapLayers} from '@/map/mapStatus';
 import {getMapHealth, NO_MAP_ERRORS} from '@/map/mapStatus';
+import {createMapStyle} from '@/map/style/createMapStyle';
 import type {MapConfiguration} from '@/models/Configuration';
 
 import {createInjectedAtom} from './createInjectedAtom';
 import {createStableAtom} from './createStableAtom';
 import {isOnlineAtom} from './device';
 import {overlayModeAtom} from './overlay';
-import {settingsAtom} from './settings';
+import {colorSchemeAtom, settingsAtom} from './settings';
 import {directionAtom, trackingModeAtom, trackingStateAtom} from './tracking';
 
 export const mapConfigurationAtom =
@@ -25,6 +26,14 @@ export const mapLayersAtom = createStableAtom<MapLayers>(get => {
   const {baseLayer, traffic} = get(settingsAtom);
   return {baseLayer, traffic};
 });
+
+export const mapStyleAtom = atom(get =>
+  createMapStyle({
+    ...get(mapLayersAtom),
+    configuration: get(mapConfigurationAtom),
+    colorScheme: get(colorSchemeAtom),
+  }),
+);
 
 export const mapHealthAtom = createStableAtom(get =>
   getMapHealth(
@@ -61,6 +70,12 @@ export const mapCameraAtom = createStableAtom(get => {
     )
   );
 }, isSameView);
+
+export const hasPositionAtom = atom(get => get(mapCameraAtom) !== null);
+
+export const northRotationAtom = atom(
+  get => -Math.round(get(mapCameraAtom)?.bearing ?? 0),
+);
 
 /** The position arrow's angle on screen; `null` with no direction. */
 export const arrowRotationAtom = atom(get => {

@@ -49,3 +49,8 @@ export const permissionStatusesAtom = atom<
     batteryExclusion: getStatus('batteryExclusion'),
   };
 });
+
+export const isLocationApproximateAtom = atom(get => {
+  const {approximateLocation, preciseLocation} = get(permissionGrantsAtom);
+  return approximateLocation && !preciseLocation;
+});

@@ -4,6 +4,7 @@ import {
   hasLockedValue,
   revertLockedSettings,
 } from '@/domain/premium/premiumLocks';
+import {summarizeSettings} from '@/domain/settingsSummary';
 import {mergeSettings} from '@/domain/settingsUpdate';
 import type {Settings} from '@/models/Settings';
 import {settingsSchema} from '@/models/Settings';
@@ -11,6 +12,7 @@ import {STORAGE_KEYS} from '@/models/storageKeys';
 
 import {createRecordAtom} from './createRecordAtom';
 import {createStableAtom} from './createStableAtom';
+import {systemColorSchemeAtom} from './device';
 import {isPremiumAtom} from './entitlement';
 
 const storedSettingsAtom = createRecordAtom(
@@ -22,6 +24,15 @@ const storedSettingsAtom = createRecordAtom(
 export const settingsAtom = createStableAtom(get => {
   const settings = get(storedSettingsAtom);
   return get(isPremiumAtom) ? settings : revertLockedSettings(settings);
+});
+
+export const settingsSummaryAtom = atom(get =>
+  summarizeSettings(get(settingsAtom)),
+);
+
+export const colorSchemeAtom = atom(get => {
+  const {theme} = get(settingsAtom);
+  return theme === 'auto' ? get(systemColorSchemeAtom) : theme;
 });
 
 /** The only writer of settings. Changes nothing when it returns `locked`. */

@@ -18,6 +18,8 @@ import {createStableAtom} from './createStableAtom';
 import {displayMetricsAtom} from './device';
 import {windowStateAtom} from './overlay';
 
+const NARROW_WINDOW_WIDTH = 180;
+
 export const isMenuOpenAtom = atom(false);
 
 /** The drag or resize in progress. Storage is written once, when it ends. */
@@ -44,6 +46,11 @@ export const contentSizeAtom = createStableAtom<Size>(get => {
   const {width, height} = get(contentFrameAtom);
   return {width, height};
 });
+
+/** A narrow window omits icons and the north indicator, and shortens its texts. */
+export const isNarrowWindowAtom = atom(
+  get => get(contentSizeAtom).width < NARROW_WINDOW_WIDTH,
+);
 
 /** Follows the stored frame, so the side is constant during a gesture. */
 export const resizeHandleSideAtom = atom(get => {

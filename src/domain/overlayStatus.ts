@@ -43,7 +43,7 @@ export function isLocationStatus(
 }
 
 export const LOCATION_BANNER_HEIGHT = 52;
-const STATUS_BADGE_ROW_HEIGHT = 24;
+export const STATUS_BADGE_HEIGHT = 24;
 
 export function getStatusHeight(status: OverlayStatus | null): number {
   if (status === null) {
@@ -51,5 +51,5 @@ export function getStatusHeight(status: OverlayStatus | null): number {
   }
   return isLocationStatus(status)
     ? LOCATION_BANNER_HEIGHT
-    : STATUS_BADGE_ROW_HEIGHT;
+    : STATUS_BADGE_HEIGHT;
 }

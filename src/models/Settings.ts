@@ -1,6 +1,6 @@
 import {z} from 'zod/v3';
 
-interface Range {
+export interface Range {
   min: number;
   max: number;
 }
@@ -58,3 +58,14 @@ export const settingsSchema = settingsFieldsSchema.transform(settings => {
     ? settings
     : {...settings, zoomMin, zoomMax};
 });
+
+export const BASE_LAYER_LABELS: Record<BaseLayer, string> = {
+  normal: 'Normal',
+  terrain: 'Terrain',
+  satellite: 'Satellite',
+};
+
+/** The names of the settings whose values are of type `Value`. */
+export type SettingName<Value> = {
+  [Name in keyof Settings]: Settings[Name] extends Value ? Name : never;
+}[keyof Settings];

@@ -26,10 +26,7 @@ import {Timer} from './Timer';
 const RECHECK_INTERVAL_MS = 500;
 const RECHECK_COUNT = 10;
 
-const SETTINGS_PAGES: Record<Permission, SystemSettingsPage> = {
-  preciseLocation: 'app',
-  backgroundLocation: 'app',
-  notifications: 'notifications',
+const SETTINGS_PAGES: Record<SpecialPermission, SystemSettingsPage> = {
   overlay: 'overlay',
   batteryExclusion: 'battery',
 };
@@ -53,10 +50,12 @@ export class PermissionService implements PermissionsListener {
   /** For a settings page, resolves when the page opens; the result follows on resume. */
   async requestPermission(permission: Permission): Promise<PermissionStatus> {
     this.isStartRequested = !this.store.get(hasRequiredPermissionsAtom);
-    if (permission === 'overlay' || permission === 'batteryExclusion') {
+    if (this.getStatus(permission) === 'blocked') {
+      await this.openSystemSettings(
+        permission === 'notifications' ? 'notifications' : 'app',
+      );
+    } else if (permission === 'overlay' || permission === 'batteryExclusion') {
       await this.requestSpecialPermission(permission);
-    } else if (this.getStatus(permission) === 'blocked') {
-      await this.openSystemSettings(SETTINGS_PAGES[permission]);
     } else {
       await this.requestRuntimePermission(permission);
       if (

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {MapViewProps} from '@/map/MapViewProps';
+import type {ColorScheme} from '@/models/ColorScheme';
 import type {Configuration} from '@/models/Configuration';
 import type {KeyValueStorage} from '@/models/KeyValueStorage';
 
@@ -9,9 +10,9 @@ import type {LocationSource} from './LocationSource';
 import type {OverlayHost} from './OverlayHost';
 import type {Permissions} from './Permissions';
 
-export interface Connectivity {
-  /** Calls `listener` with the current state and after each change. */
-  subscribe(listener: (isOnline: boolean) => void): void;
+export interface Observable<Value> {
+  /** Calls `listener` with the current value and after each change. */
+  subscribe(listener: (value: Value) => void): void;
 }
 
 export interface UrlLauncher {
@@ -41,7 +42,8 @@ export interface Services {
   overlayHost: OverlayHost;
   locationSource: LocationSource;
   permissions: Permissions;
-  connectivity: Connectivity;
+  isOnline: Observable<boolean>;
+  systemColorScheme: Observable<ColorScheme>;
   licenseProvider: LicenseProvider;
   urlLauncher: UrlLauncher;
   clipboard: Clipboard;

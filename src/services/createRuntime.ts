@@ -7,6 +7,7 @@ import {
   isOnlineAtom,
   isScreenOnAtom,
   locationAvailabilityAtom,
+  systemColorSchemeAtom,
 } from '@/atoms/device';
 import {mapConfigurationAtom} from '@/atoms/map';
 import {permissionGrantsAtom} from '@/atoms/permissions';
@@ -47,9 +48,10 @@ export function createRuntime(services: Services): Runtime {
   const compassTracker = new CompassTracker(store);
 
   syncNativeState(store, overlayHost);
-  services.connectivity.subscribe(isOnline =>
-    store.set(isOnlineAtom, isOnline),
+  services.systemColorScheme.subscribe(colorScheme =>
+    store.set(systemColorSchemeAtom, colorScheme),
   );
+  services.isOnline.subscribe(isOnline => store.set(isOnlineAtom, isOnline));
   permissions.subscribe(permissionService);
   locationSource.subscribe({
     onFix: fix => fixTracker.handleFix(fix),

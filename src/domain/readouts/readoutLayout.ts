@@ -55,9 +55,10 @@ const DETAIL_TEXT_WIDTH = 58; // "338° NW", "29032 ft"
 const DETAIL_ICON_WIDTH = 18;
 const CARDINAL_WIDTH = 26;
 const COORDINATES_WIDTH = {dd: 132, ddm: 152};
-const HORIZONTAL_PADDING = 24;
-const VERTICAL_PADDING = 12;
 
+export const HORIZONTAL_PADDING = 12;
+export const VERTICAL_PADDING = 6;
+export const DETAIL_FONT_SIZE = 13;
 export const DETAIL_LINE_HEIGHT = 18;
 /** The space beside a strip's bottom row that the resize handle occupies. */
 export const HANDLE_CLEARANCE = 10;
@@ -173,8 +174,8 @@ function measureLayout(
   };
   const main = mainSizes[arrangement];
   return {
-    width: Math.max(main.width, coordinatesWidth) + HORIZONTAL_PADDING,
-    height: main.height + coordinatesHeight + VERTICAL_PADDING,
+    width: Math.max(main.width, coordinatesWidth) + 2 * HORIZONTAL_PADDING,
+    height: main.height + coordinatesHeight + 2 * VERTICAL_PADDING,
   };
 }
 
