@@ -1,0 +1,5 @@
+import {createAndroidServices} from '@/native-modules/createAndroidServices';
+
+import {registerRoots} from './registerRoots';
+
+registerRoots(createAndroidServices());

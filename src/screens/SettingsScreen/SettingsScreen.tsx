@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+
+import ScreenShell from '@/components/ScreenShell';
+
+import AboutSection from './sections/AboutSection';
+import MapSection from './sections/MapSection';
+import NotificationSection from './sections/NotificationSection';
+import PreviewSection from './sections/PreviewSection';
+import ReadoutsSection from './sections/ReadoutsSection';
+import StartupSection from './sections/StartupSection';
+import TapsSection from './sections/TapsSection';
+import UnitsSection from './sections/UnitsSection';
+import WindowSection from './sections/WindowSection';
+
+export default function SettingsScreen(): ReactElement {
+  return (
+    <ScreenShell title="Settings" hasGutter={false}>
+      <PreviewSection />
+      <UnitsSection />
+      <MapSection />
+      <WindowSection />
+      <ReadoutsSection />
+      <TapsSection />
+      <NotificationSection />
+      <StartupSection />
+      <AboutSection />
+    </ScreenShell>
+  );
+}
