@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+
+export default function NumberInput({
+  label,
+  defaultValue,
+  onChange,
+}: {
+  label: string;
+  defaultValue: number;
+  onChange(value: number): void;
+}): ReactElement {
+  return (
+    <label>
+      {label}
+      <input
+        type="number"
+        defaultValue={defaultValue}
+        onChange={event => onChange(Number(event.target.value))}
+      />
+    </label>
+  );
+}
