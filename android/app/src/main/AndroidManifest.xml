@@ -15,6 +15,11 @@
     <uses-permission android:name="android.permission.SYSTEM_ALERT_WINDOW" />
     <uses-permission android:name="android.permission.VIBRATE" />
 
+    <!-- Merged from MapLibre and netinfo, which would read the Wi-Fi network's name with it. -->
+    <uses-permission
+        android:name="android.permission.ACCESS_WIFI_STATE"
+        tools:node="remove" />
+
     <uses-feature
         android:name="android.hardware.location.gps"
         android:required="false" />
