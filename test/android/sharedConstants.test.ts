@@ -66,6 +66,24 @@ describe('values that Kotlin and TypeScript exchange', () => {
   });
 });
 
+describe('React roots', () => {
+  it.each([
+    ['MainActivity.kt', 'App'],
+    ['overlay/window/OverlayWindow.kt', 'OverlayRoot'],
+  ])('registers the name that %s hosts for <%s>', (filePath, elementName) => {
+    const [componentName] = findCaptures(
+      readKotlin(filePath),
+      /COMPONENT_NAME = "(\w+)"/g,
+    );
+    const registrations = findMatches(
+      readSource('registerRoots.tsx'),
+      /registerComponent\(\s*'(\w+)'.*?<(\w+)/gs,
+    );
+
+    expect(registrations).toContainEqual([componentName, elementName]);
+  });
+});
+
 describe('records that Kotlin reads', () => {
   const source = readKotlin('StoredRecords.kt');
 
