@@ -13,7 +13,11 @@ export default function ErrorMessage({
   return (
     <Row>
       <Icon icon={CircleAlert} color="error" size={15} />
-      <AppText variant="caption" color="error" role="alert" aria-live="polite">
+      <AppText
+        variant="caption"
+        color="error"
+        role="alert"
+        accessibilityLiveRegion="polite">
         {message}
       </AppText>
     </Row>

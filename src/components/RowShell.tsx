@@ -41,7 +41,7 @@ const Row = styled.View`
   align-items: center;
   gap: 12px;
   min-height: 56px;
-  padding: 8px 0;
+  padding: 10px 0;
 `;
 
 const Texts = styled.View`

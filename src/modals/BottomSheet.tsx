@@ -42,6 +42,7 @@ export default function BottomSheet({
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
       backdropOpacity={0.55}
+      deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
       useNativeDriver

@@ -36,6 +36,7 @@ export default function OverlayWindow(): ReactElement {
 }
 
 const Root = styled.View`
+  direction: ltr;
   flex: 1;
 `;
 

@@ -1,8 +1,15 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, TouchEvent} from 'react';
 import {useEffect, useRef} from 'react';
 
 import type {FakeOverlayHost} from '../../../test/fakes/FakeOverlayHost';
 import {useFakeState} from '../useFakeState';
+
+/** After a long press, the browser would click the menu item that is now under the finger. */
+function suppressGestureClick(event: TouchEvent): void {
+  if ((event.target as Element).closest('[data-testid=gesture-view]')) {
+    event.preventDefault();
+  }
+}
 
 /** Mounts `children` while the window is visible, at the frame that the app sent. */
 export default function ServiceWindow({
@@ -43,6 +50,7 @@ export default function ServiceWindow({
         width: frame.width,
         height: frame.height,
       }}
+      onTouchEnd={suppressGestureClick}
       onContextMenu={event => event.preventDefault()}>
       {children}
     </div>

@@ -141,3 +141,8 @@ body > div:not([id]) > * {
 .system-layer {
   z-index: 2;
 }
+
+/* A browser reports no safe-area inset for the navigation bar. */
+[data-testid='bottom-sheet']::after {
+  content: '';
+}

@@ -46,13 +46,15 @@ export default function OverlayMenu(): ReactElement {
             )
           }
         />
-        <OverlayMenuItem
-          icon={PointerOff}
-          label="Touch lock"
-          onPress={() => selectSettings({touchLock: true})}
-        />
         <OverlayMenuItem icon={AppWindow} label="Open app" onPress={openApp} />
-        <OverlayMenuItem icon={EyeOff} label="Hide" onPress={hideOverlay} />
+        <ItemPair>
+          <OverlayMenuItem
+            icon={PointerOff}
+            label="Lock"
+            onPress={() => selectSettings({touchLock: true})}
+          />
+          <OverlayMenuItem icon={EyeOff} label="Hide" onPress={hideOverlay} />
+        </ItemPair>
       </Items>
     </WindowShell>
   );
@@ -61,6 +63,11 @@ export default function OverlayMenu(): ReactElement {
 const Items = styled.ScrollView.attrs({
   contentContainerStyle: {flexGrow: 1, paddingHorizontal: 14},
 })``;
+
+const ItemPair = styled.View`
+  flex-grow: 1;
+  flex-direction: row;
+`;
 
 const Layers = styled.View`
   padding: 12px 0 8px;

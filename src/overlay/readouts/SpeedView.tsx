@@ -21,17 +21,17 @@ function SpeedView({
   const fontSize = layout.speedFontSize * layout.scale;
   return (
     <Row testID="speed">
-      <OverlayText
+      <Digits
         testID="speed-value"
         size={fontSize * Math.min(1, RESERVED_DIGIT_COUNT / text.length)}
         lineHeight={fontSize}
         weight="bold"
         color={TONE_COLORS[tone]}>
         {text}
+      </Digits>
+      <OverlayText size={11.5 * layout.scale} color="textSecondary">
+        {SPEED_UNITS[unit].symbol}
       </OverlayText>
-      <OverlayText
-        size={11.5 * layout.scale}
-        color="textSecondary">{`\u00A0${SPEED_UNITS[unit].symbol}`}</OverlayText>
     </Row>
   );
 }
@@ -41,4 +41,9 @@ export default memo(SpeedView);
 const Row = styled.View`
   flex-direction: row;
   align-items: baseline;
+  gap: 4px;
+`;
+
+const Digits = styled(OverlayText)`
+  letter-spacing: ${({size}) => -0.035 * size}px;
 `;

@@ -33,13 +33,12 @@ export function getHelpText(
 }
 
 function getStoppedText({preciseLocation, overlay}: PermissionGrants): string {
-  const missingPermissions = [
-    !preciseLocation && 'location',
-    !overlay && 'drawing over apps',
-  ].filter(Boolean);
-  return missingPermissions.length > 0
-    ? `Allow ${missingPermissions.join(' and ')} to turn it on.`
-    : 'Show it and it floats above every app.';
+  return match([preciseLocation, overlay])
+    .with([true, true], () => 'Show it and it floats above every app.')
+    .with([true, false], () => 'Allow drawing over apps to turn it on.')
+    .with([false, true], () => 'Allow location to turn it on.')
+    .with([false, false], () => 'Allow both permissions to turn it on.')
+    .exhaustive();
 }
 
 function getTapText({singleTap, doubleTap}: Settings): string {

@@ -22,7 +22,7 @@ export function getSetupSteps(grants: PermissionGrants): SetupStep[] {
         ? 'Allowed all the time'
         : 'Allowed while in use',
       deniedText: grants.approximateLocation
-        ? 'Only approximate location is allowed'
+        ? 'Approximate isn’t enough'
         : 'Not allowed yet',
     },
     {

@@ -4,19 +4,19 @@ import Mail from 'lucide-react-native/icons/mail';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type {ReactElement} from 'react';
+import styled from 'styled-components/native';
 
 import {isPremiumAtom} from '@/atoms/entitlement';
 import {settingsSummaryAtom} from '@/atoms/settings';
 import ActionRow from '@/components/ActionRow';
 import IconTile from '@/components/IconTile';
-import VerticalStack from '@/components/VerticalStack';
 
 export default function LinksSection(): ReactElement {
   const navigation = useNavigation();
   const isPremium = useAtomValue(isPremiumAtom);
   const settingsSummary = useAtomValue(settingsSummaryAtom);
   return (
-    <VerticalStack $gap={8}>
+    <Section>
       <ActionRow
         label="Settings"
         description={settingsSummary}
@@ -51,6 +51,11 @@ export default function LinksSection(): ReactElement {
         }
         onPress={() => navigation.navigate('Contact')}
       />
-    </VerticalStack>
+    </Section>
   );
 }
+
+const Section = styled.View`
+  gap: 6px;
+  margin-top: auto;
+`;

@@ -24,7 +24,7 @@ const MODE_COLORS: Record<OverlayMode, ColorName> = {
 };
 
 /** Ends below the default window, so that the window covers no control. */
-const PORTRAIT_HEIGHT = 204;
+const PORTRAIT_HEIGHT = 228;
 const LANDSCAPE_HEIGHT = 88;
 
 export default function StatusSection(): ReactElement {
@@ -34,8 +34,7 @@ export default function StatusSection(): ReactElement {
   const isActive = mode === 'running' || mode === 'iconified';
   const palettes = isActive ? ACTIVE_PALETTES : INACTIVE_PALETTES;
   return (
-    <Illustration
-      $minHeight={width > height ? LANDSCAPE_HEIGHT : PORTRAIT_HEIGHT}>
+    <Illustration $height={width > height ? LANDSCAPE_HEIGHT : PORTRAIT_HEIGHT}>
       <MapIllustration palette={palettes[colorScheme]} />
       {isActive && <TrackLine />}
       <MarkerLayer>
@@ -48,7 +47,7 @@ export default function StatusSection(): ReactElement {
           variant="caption"
           weight="semibold"
           color={MODE_COLORS[mode]}
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {OVERLAY_MODE_LABELS[mode]}
         </AppText>
       </ModeBadge>
@@ -56,10 +55,8 @@ export default function StatusSection(): ReactElement {
   );
 }
 
-const Illustration = styled.View<{$minHeight: number}>`
-  flex-grow: 1;
-  min-height: ${({$minHeight}) => $minHeight}px;
-  max-height: 340px;
+const Illustration = styled.View<{$height: number}>`
+  height: ${({$height}) => $height}px;
   overflow: hidden;
   border-radius: 24px;
 `;

@@ -25,7 +25,7 @@ export default function HeaderSection({
           variant="heading"
           color="white"
           role="heading"
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {isPremium ? 'Premium is active' : 'Pay once. Keep it for good.'}
         </AppText>
         <AppText color="premiumCardText">

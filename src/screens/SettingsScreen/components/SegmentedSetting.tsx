@@ -57,7 +57,8 @@ const Row = styled.View`
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 2px 8px;
+  row-gap: 2px;
+  column-gap: 8px;
   padding: 4px 0;
 `;
 

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
+import {useRef} from 'react';
 import {View} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 
@@ -10,10 +11,10 @@ import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import RowShell from '@/components/RowShell';
-import {MIN_TOUCH_TARGET} from '@/constant/layout';
 import {clampNumber} from '@/domain/math';
 import type {Range} from '@/models/Settings';
 
+/** The step buttons provide the 48 dp touch targets that Android's slider lacks. */
 export default function SliderRow({
   label,
   description,
@@ -21,9 +22,8 @@ export default function SliderRow({
   valueText,
   range,
   hasLockedValues = false,
-  hasStepButtons = false,
   onChange,
-  onRelease,
+  onSlide = onChange,
 }: {
   label: string;
   description?: string;
@@ -31,15 +31,21 @@ export default function SliderRow({
   valueText: string;
   range: Range;
   hasLockedValues?: boolean;
-  /** For a range too wide to hit each value by dragging. */
-  hasStepButtons?: boolean;
+  /** A release, a step button or a TalkBack adjustment. */
   onChange(value: number): void;
-  onRelease?(value: number): void;
+  /** Each value while the thumb is dragged. */
+  onSlide?(value: number): void;
 }): ReactElement {
   const {colors} = useTheme();
+  const isSliding = useRef(false);
 
   function stepValue(step: number): void {
     onChange(clampNumber(value + step, range.min, range.max));
+  }
+
+  function handleRelease(releasedValue: number): void {
+    isSliding.current = false;
+    onChange(releasedValue);
   }
 
   return (
@@ -55,14 +61,12 @@ export default function SliderRow({
         }
       />
       <Controls>
-        {hasStepButtons && (
-          <IconButton
-            icon={Minus}
-            color="brand"
-            label={`${label}: decrease`}
-            onPress={() => stepValue(-1)}
-          />
-        )}
+        <IconButton
+          icon={Minus}
+          color="textSecondary"
+          label={`${label}: decrease`}
+          onPress={() => stepValue(-1)}
+        />
         <StyledSlider
           role="slider"
           accessibilityLabel={label}
@@ -74,17 +78,18 @@ export default function SliderRow({
           minimumTrackTintColor={colors.brand}
           maximumTrackTintColor={colors.track}
           thumbTintColor={colors.brand}
-          onValueChange={onChange}
-          onSlidingComplete={onRelease}
+          onSlidingStart={() => (isSliding.current = true)}
+          onValueChange={nextValue =>
+            isSliding.current ? onSlide(nextValue) : onChange(nextValue)
+          }
+          onSlidingComplete={handleRelease}
         />
-        {hasStepButtons && (
-          <IconButton
-            icon={Plus}
-            color="brand"
-            label={`${label}: increase`}
-            onPress={() => stepValue(1)}
-          />
-        )}
+        <IconButton
+          icon={Plus}
+          color="textSecondary"
+          label={`${label}: increase`}
+          onPress={() => stepValue(1)}
+        />
       </Controls>
     </View>
   );
@@ -98,10 +103,9 @@ const Value = styled.View`
 
 const Controls = styled.View`
   flex-direction: row;
-  margin-top: -16px;
+  margin: -14px -14px 0;
 `;
 
 const StyledSlider = styled(Slider)`
   flex: 1;
-  height: ${MIN_TOUCH_TARGET}px;
 `;

@@ -28,9 +28,9 @@ export default function SliderSetting({
   // The slider keeps its own position; a remount returns it to `value`.
   const [rejectionCount, setRejectionCount] = useState(0);
 
-  function handleRelease(releasedValue: number): void {
-    updateOrOpenPremium({[name]: releasedValue});
-    if (isLocked({[name]: releasedValue})) {
+  function handleChange(nextValue: number): void {
+    updateOrOpenPremium({[name]: nextValue});
+    if (isLocked({[name]: nextValue})) {
       setRejectionCount(rejectionCount + 1);
     }
   }
@@ -42,8 +42,8 @@ export default function SliderSetting({
       value={value}
       valueText={`${value}${unit}`}
       hasLockedValues={isLocked({[name]: rowProps.range.min})}
-      onChange={nextValue => updateUnlessLocked({[name]: nextValue})}
-      onRelease={handleRelease}
+      onSlide={nextValue => updateUnlessLocked({[name]: nextValue})}
+      onChange={handleChange}
     />
   );
 }

@@ -35,7 +35,7 @@ export default function SpeedAlertSetting(): ReactElement {
     <>
       <SwitchRow
         label="Speed alert"
-        description="Turns red and vibrates once when you go too fast"
+        description="Turns red and vibrates when too fast"
         isOn={threshold !== null}
         onChange={isOn => setThreshold(isOn ? range.initial : null)}
       />
@@ -45,7 +45,6 @@ export default function SpeedAlertSetting(): ReactElement {
           value={threshold}
           valueText={`${threshold} ${SPEED_UNITS[unit].symbol}`}
           range={range}
-          hasStepButtons
           onChange={setThreshold}
         />
       )}

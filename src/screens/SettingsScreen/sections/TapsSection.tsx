@@ -37,7 +37,7 @@ export default function TapsSection(): ReactElement {
       <SwitchSetting
         name="touchLock"
         label="Touch lock"
-        description="Ignores rain and gloves. Hold the map to unlock it"
+        description="Ignores rain and gloves; hold to unlock"
       />
     </SectionShell>
   );

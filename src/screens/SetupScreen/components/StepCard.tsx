@@ -69,5 +69,5 @@ export default function StepCard({
 }
 
 const StepButton = styled(Button)`
-  margin: 4px 0 8px;
+  margin: 2px 0 10px;
 `;

@@ -32,6 +32,7 @@ export default function WhyLink({step}: {step: SetupStep}): ReactElement {
 const Link = styled(Touchable)`
   min-width: ${MIN_TOUCH_TARGET}px;
   min-height: ${MIN_TOUCH_TARGET}px;
+  margin: -4px 0;
   align-items: flex-end;
   justify-content: center;
 `;
