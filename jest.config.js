@@ -13,6 +13,7 @@ module.exports = {
   haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
   testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   // With a cold cache, the first render of a suite transforms React Native.

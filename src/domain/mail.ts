@@ -4,8 +4,7 @@ export interface Mail {
   body: string;
 }
 
-/** With the `u` flag this matches only unpaired surrogates, on which `encodeURIComponent` throws. */
-const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+const LONE_SURROGATE_PATTERN = /^[\uD800-\uDFFF]$/;
 
 /** An RFC 6068 URL in which the user's text cannot add a header or a recipient. */
 export function createMailtoUrl({recipient, subject, body}: Mail): string {
@@ -20,5 +19,9 @@ export function formatMailAsText({recipient, subject, body}: Mail): string {
 }
 
 function encodeText(text: string): string {
-  return encodeURIComponent(text.replace(LONE_SURROGATE_PATTERN, '\uFFFD'));
+  // `encodeURIComponent` throws on half of a surrogate pair.
+  const codePoints = Array.from(text, codePoint =>
+    codePoint.replace(LONE_SURROGATE_PATTERN, '\uFFFD'),
+  );
+  return encodeURIComponent(codePoints.join(''));
 }

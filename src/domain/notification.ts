@@ -72,7 +72,10 @@ function createText(input: NotificationInput): string {
   if (!input.isLocationEnabled) {
     return 'Location is off. Tap to open Porthole';
   }
-  return input.isPaused
-    ? 'GPS is off while the map is paused'
+  if (input.isPaused) {
+    return 'GPS is off while the map is paused';
+  }
+  return input.mode === 'iconified'
+    ? 'The map is an icon. Tap to open Porthole'
     : 'Tap to open Porthole';
 }

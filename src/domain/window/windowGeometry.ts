@@ -9,7 +9,7 @@ const MIN_VISIBLE_LENGTH = 48;
 const DEFAULT_MARGIN = 12;
 const MAX_WIDTH_RATIO = 0.9;
 const MAX_HEIGHT_RATIO = 0.7;
-const MENU_SIZE: Size = {width: 200, height: 288};
+const MENU_SIZE: Size = {width: 200, height: 240};
 
 /** The screen less the system bars and the cutout. */
 export function getUsableArea(display: DisplayMetrics): Frame {
@@ -73,12 +73,9 @@ export function getIdleFrame(
 
 /** Grows `frame` to fit the menu and moves it fully on screen. */
 export function getMenuFrame(frame: Frame, display: DisplayMetrics): Frame {
-  const area = getUsableArea(display);
-  const size = {
-    width: Math.min(Math.max(frame.width, MENU_SIZE.width), area.width),
-    height: Math.min(Math.max(frame.height, MENU_SIZE.height), area.height),
-  };
-  return alignFrame(frame, size, display);
+  const width = Math.max(frame.width, MENU_SIZE.width);
+  const height = Math.max(frame.height, MENU_SIZE.height);
+  return alignFrame(frame, clampWindowSize({width, height}, display), display);
 }
 
 /**
