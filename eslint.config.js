@@ -84,9 +84,11 @@ module.exports = [
     },
   },
   restrictImports(
-    ['App.tsx', 'src/**'],
+    ['App.tsx', 'registerRoots.tsx', 'src/**'],
     [DEV_IMPORTS, NATIVE_IMPORTS, NATIVE_MODULE_IMPORTS],
   ),
   restrictImports(['index.ts', 'src/native-modules/**'], [DEV_IMPORTS]),
   ...LAYERS.map(restrictLayerImports),
+  // A log message could contain a position, a license key or the map key.
+  {files: ['src/**'], rules: {'no-console': 'error'}},
 ];

@@ -10,3 +10,6 @@ console.warn = (message, ...details) => {
     logWarning(message, ...details);
   }
 };
+
+// The preset's mock retains each call, and React makes hundreds per commit.
+performance.now = () => Date.now();

@@ -49,7 +49,7 @@ export const hasFreshFixAtom = atom(
 );
 
 /** Compass mode falls back to movement on a device without the sensor. */
-export const directionModeAtom = atom(get => {
+const directionModeAtom = atom(get => {
   const {directionMode} = get(settingsAtom);
   return directionMode === 'compass' && !get(hasCompassAtom)
     ? 'movement'

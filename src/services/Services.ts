@@ -29,7 +29,7 @@ export interface Vibrator {
   vibrate(durationMs: number): void;
 }
 
-export interface DeviceInfo {
+interface DeviceInfo {
   appVersion: string;
   deviceModel: string;
   androidVersion: string;

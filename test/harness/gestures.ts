@@ -4,7 +4,7 @@ import {advanceTime} from './launchApp';
 
 const BODY_POINT = {x: 24, y: 24};
 /** On the handle of the default window. */
-const HANDLE_POINT = {x: 10, y: 230};
+export const HANDLE_POINT = {x: 10, y: 230};
 
 let eventCount = 0;
 

@@ -68,7 +68,7 @@ const MAX_STRIP_HEIGHT_RATIO = 0.32;
 const STRIP_GROWTH_WIDTH = 230;
 const MIN_STACKED_ASPECT_RATIO = 0.75;
 
-export function selectEnabledReadouts(settings: Settings): ReadoutSelection {
+function selectEnabledReadouts(settings: Settings): ReadoutSelection {
   const {showSpeed, showDirection, showAltitude, showCoords} = settings;
   const hasOtherContent =
     !settings.infoOnly || showDirection || showAltitude || showCoords;
