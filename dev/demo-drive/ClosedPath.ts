@@ -1,3 +1,5 @@
+import {normalizeDegrees} from '@/domain/math';
+
 import {type Coordinate, getAngleBetween, ruler} from './geometry';
 
 /** A corner is rounded over this distance on each side. */
@@ -33,7 +35,7 @@ export class ClosedPath {
       this.getCoordinate(distanceM - 2),
       this.getCoordinate(distanceM + 2),
     );
-    return (bearingDeg + 360) % 360;
+    return normalizeDegrees(bearingDeg);
   }
 
   /** `Infinity` on a straight. */

@@ -37,25 +37,25 @@ const steps = fixes.map((from, index) => {
 });
 
 describe('createDemoDrive', () => {
-  it('has one fix per second', () => {
+  test('has one fix per second', () => {
     expect(fixes.map(fix => fix.time)).toEqual(
       fixes.map((_, index) => index * 1000),
     );
   });
 
-  it('is about 8 km long', () => {
+  test('is about 8 km long', () => {
     expect(ruler.lineDistance(fixes.map(getCoordinate)) / 1000).toBeCloseTo(
       8,
       0,
     );
   });
 
-  it('starts north-east at 72 km/h', () => {
+  test('starts north-east at 72 km/h', () => {
     expect(fixes[0].speedMs * 3.6).toBeCloseTo(72);
     expect(getAngleBetween(fixes[0].courseDeg, 42)).toBeLessThan(3);
   });
 
-  it('crosses the river within 20 s', () => {
+  test('crosses the river within 20 s', () => {
     const distancesM = fixes
       .slice(0, 20)
       .map(fix => ruler.distance(getCoordinate(fix), [71.43024, 51.15323]));
@@ -63,7 +63,7 @@ describe('createDemoDrive', () => {
     expect(Math.min(...distancesM)).toBeLessThan(20);
   });
 
-  it('moves at the reported speed', () => {
+  test('moves at the reported speed', () => {
     const errorsM = steps.map(({from, to, distanceM}) =>
       Math.abs(distanceM - (from.speedMs + to.speedMs) / 2),
     );
@@ -71,7 +71,7 @@ describe('createDemoDrive', () => {
     expect(Math.max(...errorsM)).toBeLessThan(3);
   });
 
-  it('moves along the reported course', () => {
+  test('moves along the reported course', () => {
     const errorsDeg = steps
       .filter(step => step.distanceM > 1)
       .map(({from, bearingDeg}) => getAngleBetween(from.courseDeg, bearingDeg));
@@ -79,7 +79,7 @@ describe('createDemoDrive', () => {
     expect(Math.max(...errorsDeg)).toBeLessThan(25);
   });
 
-  it('changes speed by less than 2.5 m/s per second', () => {
+  test('changes speed by less than 2.5 m/s per second', () => {
     const changes = steps.map(({from, to}) =>
       Math.abs(to.speedMs - from.speedMs),
     );
@@ -87,7 +87,7 @@ describe('createDemoDrive', () => {
     expect(Math.max(...changes)).toBeLessThan(2.5);
   });
 
-  it.each([
+  test.each([
     [0, 0],
     [10, 39],
     [40, 79],

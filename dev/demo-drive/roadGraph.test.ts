@@ -31,7 +31,7 @@ function findRouteThrough(connectingRoads: OsmFeature[]) {
 describe('findRoute', () => {
   const detourRoad = createRoad([NORTH_WEST, DETOUR, NORTH_EAST]);
 
-  it('takes the shortest road', () => {
+  test('takes the shortest road', () => {
     const directRoad = createRoad([NORTH_EAST, NORTH_WEST]);
 
     expect(findRouteThrough([detourRoad, directRoad])).toEqual([
@@ -42,13 +42,13 @@ describe('findRoute', () => {
     ]);
   });
 
-  it('avoids an opposing one-way road', () => {
+  test('avoids an opposing one-way road', () => {
     const oneWayRoad = createRoad([NORTH_EAST, NORTH_WEST], 'yes');
 
     expect(findRouteThrough([detourRoad, oneWayRoad])).toContainEqual(DETOUR);
   });
 
-  it('throws when the waypoints are not connected', () => {
+  test('throws when the waypoints are not connected', () => {
     expect(() => findRouteThrough([])).toThrow('No route');
   });
 });

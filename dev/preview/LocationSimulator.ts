@@ -51,8 +51,8 @@ export class LocationSimulator {
     const ruler = new CheapRuler(this.fix.lat, 'meters');
     const [lon, lat] = ruler.destination(
       [this.fix.lon, this.fix.lat],
-      (speedMs * FIX_INTERVAL_MS) / 1000,
-      courseDeg,
+      ((speedMs || 0) * FIX_INTERVAL_MS) / 1000,
+      courseDeg || 0,
     );
     return {...this.fix, ...this.manualValues, lat, lon};
   }

@@ -89,7 +89,7 @@ export default function Preview({
           />
         </fieldset>
         <LocationControls services={services} simulator={simulator} />
-        <NetworkControls services={services} />
+        <NetworkControls services={services} store={runtime.store} />
         <ServiceControls services={services} />
         <ExternalAppControls services={services} />
       </aside>

@@ -34,6 +34,9 @@ export function* parseTrack(text: string): Generator<LocationFix> {
     latestTime = Math.max(latestTime ?? fix.time, fix.time);
     yield fix;
   }
+  if (latestTime === null) {
+    console.error('The track contains no fixes.');
+  }
 }
 
 function parseFix(line: string, lineNumber: number): LocationFix {

@@ -55,13 +55,13 @@ async function fetchTile(sourceId: MapSourceId, tilePath: string) {
 describe('tiles', () => {
   const cityCenterTilePath = '14/11442/5473';
 
-  it('serves streets with Latin names', async () => {
+  test('serves streets with Latin names', async () => {
     const response = await fetchTile('normal', cityCenterTilePath);
 
     expect(await response.text()).toContain('Respubliki Ave');
   });
 
-  it.each([
+  test.each([
     ['terrain', 'image/jpeg'],
     ['satellite', 'image/jpeg'],
     ['traffic', 'image/png'],
@@ -71,13 +71,13 @@ describe('tiles', () => {
     expect(response.headers.get('content-type')).toBe(contentType);
   });
 
-  it('serves an empty tile outside the data', async () => {
+  test('serves an empty tile outside the data', async () => {
     const response = await fetchTile('normal', '14/0/0');
 
     expect([response.status, await response.text()]).toEqual([200, '']);
   });
 
-  it.each(['15/0/0', '2/4/0', 'a/b/c'])(
+  test.each(['15/0/0', '2/4/0', 'a/b/c'])(
     'answers 404 for the tile %s',
     async tilePath => {
       expect((await fetchTile('normal', tilePath)).status).toBe(404);
@@ -85,7 +85,7 @@ describe('tiles', () => {
   );
 });
 
-it('serves glyphs', async () => {
+test('serves glyphs', async () => {
   const url = String(getMapConfiguration().glyphsUrl).replace(
     '{fontstack}/{range}',
     'Noto Sans Regular/0-255',
@@ -102,7 +102,7 @@ describe('faults', () => {
     );
   }
 
-  it.each([
+  test.each([
     ['unauthorized', 401],
     ['refused', 403],
     ['not-found', 404],
@@ -112,17 +112,17 @@ describe('faults', () => {
     expect((await fetchWithFault(fault)).status).toBe(status);
   });
 
-  it('lets another origin read a refusal', async () => {
+  test('lets another origin read a refusal', async () => {
     const {headers} = await fetchWithFault('refused');
 
     expect(headers.get('access-control-allow-origin')).toBe('*');
   });
 
-  it('answers the key "garbage" with HTML', async () => {
+  test('answers the key "garbage" with HTML', async () => {
     expect(await (await fetchWithFault('garbage')).text()).toMatch(/^<html>/);
   });
 
-  it('does not answer the key "hang"', async () => {
+  test('does not answer the key "hang"', async () => {
     await expect(
       fetchWithFault('hang', {signal: AbortSignal.timeout(300)}),
     ).rejects.toMatchObject({name: 'TimeoutError'});

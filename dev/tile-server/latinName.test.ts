@@ -1,6 +1,6 @@
 import {formatLatinName} from './latinName';
 
-it.each([
+test.each([
   ['проспект Республики', 'Respubliki Ave'],
   ['проспект Кабанбай Батыра', 'Kabanbay Batyr Ave'],
   ['улица Жумабека Ташенова', 'Tashenov St'],

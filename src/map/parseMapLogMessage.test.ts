@@ -1,7 +1,7 @@
 import {parseMapLogMessage} from './parseMapLogMessage';
 
 describe('parseMapLogMessage', () => {
-  it('parses a refused source', () => {
+  test('parses a refused source', () => {
     expect(
       parseMapLogMessage(
         '{Map}[Style]: Failed to load source normal: HTTP status code 403',
@@ -9,7 +9,7 @@ describe('parseMapLogMessage', () => {
     ).toEqual({resource: 'source', sourceId: 'normal', httpStatus: 403});
   });
 
-  it('parses a failed tile', () => {
+  test('parses a failed tile', () => {
     expect(
       parseMapLogMessage(
         'Failed to load tile 14/11442/5473=>16 for source traffic: HTTP status code 500',
@@ -17,7 +17,7 @@ describe('parseMapLogMessage', () => {
     ).toEqual({resource: 'tile', sourceId: 'traffic', httpStatus: 500});
   });
 
-  it('gives no httpStatus for a connection failure', () => {
+  test('gives no httpStatus for a connection failure', () => {
     expect(
       parseMapLogMessage(
         'Failed to load tile 9/403/171=>9 for source satellite: timeout',
@@ -25,7 +25,7 @@ describe('parseMapLogMessage', () => {
     ).toEqual({resource: 'tile', sourceId: 'satellite', httpStatus: null});
   });
 
-  it.each([
+  test.each([
     'Request failed due to a permanent error: Canceled',
     'Failed to load tile 14/11442/5473=>14 for source normal: Canceled',
     'Failed to load source annotations: HTTP status code 403',

@@ -40,7 +40,7 @@ function emitLogMessage(message: string) {
 }
 
 describe('MapLibreMapView', () => {
-  it('starts at the first camera', () => {
+  test('starts at the first camera', () => {
     render(<MapLibreMapView {...PROPS} />);
 
     expect(getCameraProps()?.initialViewState).toEqual({
@@ -50,7 +50,7 @@ describe('MapLibreMapView', () => {
     });
   });
 
-  it('moves linearly to the next camera', () => {
+  test('moves linearly to the next camera', () => {
     const {rerender} = render(<MapLibreMapView {...PROPS} />);
     rerender(<MapLibreMapView {...PROPS} camera={NEXT_CAMERA} />);
 
@@ -63,7 +63,7 @@ describe('MapLibreMapView', () => {
     });
   });
 
-  it('does not serialize the style again for a camera change', () => {
+  test('does not serialize the style again for a camera change', () => {
     const mapStyle = {...PROPS.mapStyle, toJSON: jest.fn(() => PROPS.mapStyle)};
     const {rerender} = render(
       <MapLibreMapView {...PROPS} mapStyle={mapStyle} />,
@@ -76,7 +76,7 @@ describe('MapLibreMapView', () => {
     expect(screen.root.props.mapStyle).toBe(JSON.stringify(PROPS.mapStyle));
   });
 
-  it('sets the cache size once across mounts', () => {
+  test('sets the cache size once across mounts', () => {
     render(<MapLibreMapView {...PROPS} />);
     fireEvent(screen.root, 'didFinishLoadingStyle');
     screen.unmount();
@@ -86,7 +86,7 @@ describe('MapLibreMapView', () => {
     expect(OfflineManager.setMaximumAmbientCacheSize).toHaveBeenCalledTimes(1);
   });
 
-  it('reports a logged failure to the latest onLoadError', () => {
+  test('reports a logged failure to the latest onLoadError', () => {
     const onLoadError = jest.fn();
     const {rerender} = render(<MapLibreMapView {...PROPS} />);
     rerender(<MapLibreMapView {...PROPS} onLoadError={onLoadError} />);
@@ -100,7 +100,7 @@ describe('MapLibreMapView', () => {
     });
   });
 
-  it('suppresses console output for an unrecognized message', () => {
+  test('suppresses console output for an unrecognized message', () => {
     render(<MapLibreMapView {...PROPS} />);
 
     expect(emitLogMessage('Unable to parse tiles.test/?key=secret')).toBe(true);

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {settingsAtom, updateSettingsAtom} from '@/atoms/settings';
 import {DEFAULT_SETTINGS} from '@/models/Settings';
@@ -58,6 +58,15 @@ describe.each([
     await runtime.entitlementService.revalidateLicense();
     expect(runtime.store.get(settingsAtom)).toEqual(DEFAULT_SETTINGS);
   });
+});
+
+test('a locked slider value that TalkBack selects opens Premium', async () => {
+  await launchApp();
+  await pressButton('Settings');
+  fireEvent(screen.getByLabelText('Opacity'), 'valueChange', 79);
+  expect(
+    await screen.findByRole('heading', {name: 'Premium'}),
+  ).toBeOnTheScreen();
 });
 
 test('a lapse keeps the free values', () => {

@@ -147,6 +147,18 @@ describe('direction', () => {
     },
   );
 
+  test('the compass readout converges to a constant heading', async () => {
+    const {locationSource, emitFix} = await launchOverlay({
+      settings: {directionMode: 'compass'},
+    });
+    emitFix();
+    for (const degrees of [135, ...Array(48).fill(270)]) {
+      act(() => locationSource.emitHeading(createHeading(degrees)));
+      await advanceTime(62);
+    }
+    expect(getReadout('direction')).toHaveTextContent('270° W');
+  });
+
   test('auto mode ignores the compass at speed and at a red light', async () => {
     const {locationSource, emitFixes} = await launchOverlay({
       settings: {directionMode: 'auto'},

@@ -7,13 +7,13 @@ function findMmkvArtifacts(buildFilePath: string): string[] {
 }
 
 describe('Gradle build', () => {
-  it('uses the MMKV artifact and version of react-native-mmkv', () => {
+  test('uses the MMKV artifact and version of react-native-mmkv', () => {
     expect(findMmkvArtifacts('android/app/build.gradle')).toEqual(
       findMmkvArtifacts('node_modules/react-native-mmkv/android/build.gradle'),
     );
   });
 
-  it('copies fonts that exist', () => {
+  test('copies fonts that exist', () => {
     const source = readSource('android/app/fonts.gradle');
     const [directory] = findCaptures(source, /(node_modules\/.+?)"/g);
     const fileNames = listFiles(directory, '.otf').map(filePath =>

@@ -22,7 +22,7 @@ function findComponentClassNames(): string[] {
 }
 
 describe('AndroidManifest.xml', () => {
-  it('declares exactly the component classes', () => {
+  test('declares exactly the component classes', () => {
     const declaredNames = findCaptures(
       manifest,
       /<(?:application|activity|service|receiver)\s+android:name="(.+?)"/g,
@@ -31,7 +31,7 @@ describe('AndroidManifest.xml', () => {
     expect(declaredNames).toEqual(findComponentClassNames());
   });
 
-  it('has the permission for each foreground service type in use', () => {
+  test('has the permission for each foreground service type in use', () => {
     const usedTypes = findCaptures(
       readKotlin('notification/ForegroundNotification.kt'),
       /FOREGROUND_SERVICE_TYPE_(\w+)/g,

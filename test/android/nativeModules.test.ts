@@ -96,17 +96,17 @@ describe.each(listFiles('specs', '.ts').map(parseSpec))(
     const specClassName = `Native${moduleName}Spec`;
     const moduleSource = readSources(KOTLIN_DIRECTORY, `${className}.kt`);
 
-    it('extends its generated spec', () => {
+    test('extends its generated spec', () => {
       expect(moduleSource).toContain(`${specClassName}(context)`);
     });
 
-    it('is registered under the name that TypeScript requests', () => {
+    test('is registered under the name that TypeScript requests', () => {
       expect(readKotlin('MainApplication.kt')).toContain(
         `SingleModulePackage(${specClassName}.NAME, ::${className})`,
       );
     });
 
-    it('overrides each method with the generated signature', () => {
+    test('overrides each method with the generated signature', () => {
       const expectedSignatures = spec.methods.map(formatKotlinSignature);
 
       expect(
@@ -114,7 +114,7 @@ describe.each(listFiles('specs', '.ts').map(parseSpec))(
       ).toEqual([...expectedSignatures, 'invalidate()'].sort());
     });
 
-    it('emits each event', () => {
+    test('emits each event', () => {
       const emittedNames = findCaptures(moduleSource, /\bemitOn(\w+)\(/g);
 
       expect(emittedNames.map(name => `on${name}`)).toEqual(
@@ -122,12 +122,15 @@ describe.each(listFiles('specs', '.ts').map(parseSpec))(
       );
     });
 
-    it.each(Object.keys(aliasMap))('converts each field of %s', payloadName => {
-      const expectedFields = aliasMap[payloadName].properties.map(
-        field => `${field.name}: ${getAccessorSuffix(field.typeAnnotation)}`,
-      );
+    test.each(Object.keys(aliasMap))(
+      'converts each field of %s',
+      payloadName => {
+        const expectedFields = aliasMap[payloadName].properties.map(
+          field => `${field.name}: ${getAccessorSuffix(field.typeAnnotation)}`,
+        );
 
-      expect(findKotlinFields(payloadName)).toEqual(expectedFields);
-    });
+        expect(findKotlinFields(payloadName)).toEqual(expectedFields);
+      },
+    );
   },
 );

@@ -42,7 +42,7 @@ function findUnresolved(references: string[], sourceSets: string[]): string[] {
 }
 
 describe('Android resources', () => {
-  it('resolves each reference in Kotlin', () => {
+  test('resolves each reference in Kotlin', () => {
     const references = findMatches(
       readSources(KOTLIN_DIRECTORY, '.kt'),
       /\bR\.(\w+)\.(\w+)/g,
@@ -51,7 +51,7 @@ describe('Android resources', () => {
     expect(findUnresolved(references, [MAIN_DIRECTORY])).toEqual([]);
   });
 
-  it.each([MAIN_DIRECTORY, DEV_DIRECTORY])(
+  test.each([MAIN_DIRECTORY, DEV_DIRECTORY])(
     'resolves each reference in the XML of %s',
     sourceSet => {
       const xml = readSources(sourceSet, '.xml');

@@ -19,13 +19,13 @@ function findKotlinEnumValues(filePath: string): string[] {
 }
 
 describe('values that Kotlin and TypeScript exchange', () => {
-  it('agrees on the commands', () => {
+  test('agrees on the commands', () => {
     expect(findKotlinEnumValues('overlay/StartRequest.kt')).toEqual(
       findModelLiterals('OverlayCommand', 'type ServiceCommand'),
     );
   });
 
-  it('has an intent for each notification action', () => {
+  test('has an intent for each notification action', () => {
     const kotlinCommands = [
       ...findKotlinEnumValues('overlay/StartRequest.kt'),
       ...findCaptures(
@@ -39,25 +39,25 @@ describe('values that Kotlin and TypeScript exchange', () => {
     );
   });
 
-  it('agrees on the stop reasons', () => {
+  test('agrees on the stop reasons', () => {
     expect(findKotlinEnumValues('overlay/OverlayEvent.kt')).toEqual(
       findModelLiterals('ServiceState', 'stopReason:'),
     );
   });
 
-  it('agrees on the notification priorities', () => {
+  test('agrees on the notification priorities', () => {
     expect(
       findKotlinEnumValues('notification/NotificationChannels.kt'),
     ).toEqual(findModelLiterals('Settings', 'notifPriority:'));
   });
 
-  it('agrees on the widget states', () => {
+  test('agrees on the widget states', () => {
     expect(findKotlinEnumValues('widget/WidgetState.kt')).toEqual(
       findModelLiterals('NativeState', 'type WidgetState'),
     );
   });
 
-  it('agrees on the system settings pages', () => {
+  test('agrees on the system settings pages', () => {
     const source = readKotlin('permissions/SystemSettingsIntents.kt');
 
     expect(findCaptures(source, /"(\w+)" ->/g)).toEqual(
@@ -67,7 +67,7 @@ describe('values that Kotlin and TypeScript exchange', () => {
 });
 
 describe('React roots', () => {
-  it.each([
+  test.each([
     ['MainActivity.kt', 'App'],
     ['overlay/window/OverlayWindow.kt', 'OverlayRoot'],
   ])('registers the name that %s hosts for <%s>', (filePath, elementName) => {
@@ -87,11 +87,11 @@ describe('React roots', () => {
 describe('records that Kotlin reads', () => {
   const source = readKotlin('StoredRecords.kt');
 
-  it('opens the MMKV instance that TypeScript writes', () => {
+  test('opens the MMKV instance that TypeScript writes', () => {
     expect(source).toContain(`STORAGE_ID = "${STORAGE_ID}"`);
   });
 
-  it.each(findMatches(source, /readField\("(\w+)", "(\w+)"\)/g))(
+  test.each(findMatches(source, /readField\("(\w+)", "(\w+)"\)/g))(
     'finds %s.%s in the stored records',
     (recordKey, fieldName) => {
       const records = {
@@ -103,13 +103,13 @@ describe('records that Kotlin reads', () => {
     },
   );
 
-  it('compares with a status that TypeScript stores', () => {
+  test('compares with a status that TypeScript stores', () => {
     const [status] = findCaptures(source, /RUNNING_STATUS = "(\w+)"/g);
 
     expect(serviceStateSchema.parse({status}).status).toBe(status);
   });
 
-  it('falls back to the default priority', () => {
+  test('falls back to the default priority', () => {
     const constantName = DEFAULT_SETTINGS.notifPriority.toUpperCase();
 
     expect(source).toContain(

@@ -28,7 +28,7 @@ for (const [pointerType, createPointer] of Object.entries(POINTER_FACTORIES)) {
       pointer = await createPointer(page);
     });
 
-    test('a drag moves the window', async ({preview}) => {
+    test('a drag moves the window', async ({preview, page}) => {
       const frame = await preview.getOverlayFrame();
       await dragPoint(
         page,
@@ -42,7 +42,7 @@ for (const [pointerType, createPointer] of Object.entries(POINTER_FACTORIES)) {
         .toEqual({...frame, x: frame.x - 100, y: frame.y + 200});
     });
 
-    test('the handle resizes the window', async ({preview}) => {
+    test('the handle resizes the window', async ({preview, page}) => {
       const {x, y, height} = await preview.getOverlayFrame();
       await dragPoint(
         page,

@@ -1,5 +1,8 @@
 import type {ReactElement} from 'react';
 
+import {mapReloadCountAtom} from '@/atoms/map';
+import type {Store} from '@/atoms/Store';
+
 import type {TestServices} from '../../../test/createTestServices';
 import {TILE_FAULTS} from '../../tile-server/environment';
 import {simulatedTileFault} from '../BrowserMapView';
@@ -8,12 +11,19 @@ const FAULTS = [null, 'offline', ...TILE_FAULTS] as const;
 
 export default function NetworkControls({
   services,
+  store,
 }: {
   services: TestServices;
+  store: Store;
 }): ReactElement {
   function selectFault(faultIndex: number): void {
-    simulatedTileFault.value = FAULTS[faultIndex];
-    services.isOnline.emitValue(FAULTS[faultIndex] !== 'offline');
+    const fault = FAULTS[faultIndex];
+    simulatedTileFault.value = fault;
+    services.isOnline.emitValue(fault !== 'offline');
+    // Without a reload, a server fault would show only at the next tile request.
+    if (fault !== null && fault !== 'offline') {
+      store.set(mapReloadCountAtom, count => count + 1);
+    }
   }
 
   return (
@@ -27,7 +37,7 @@ export default function NetworkControls({
           ))}
         </select>
       </label>
-      <p>Applies to new requests. “refused” is a refused map key.</p>
+      <p>“refused” is a refused map key. The app retries after 30 s.</p>
     </fieldset>
   );
 }

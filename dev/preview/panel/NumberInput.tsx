@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+/** An empty field gives NaN. */
 export default function NumberInput({
   label,
   defaultValue,
@@ -15,7 +16,7 @@ export default function NumberInput({
       <input
         type="number"
         defaultValue={defaultValue}
-        onChange={event => onChange(Number(event.target.value))}
+        onChange={event => onChange(event.target.valueAsNumber)}
       />
     </label>
   );

@@ -5,8 +5,8 @@ export const COMPASS_UPDATE_INTERVAL_MS = 200;
 
 const LOW_PASS_ALPHA = 0.2;
 const MIN_ACCURATE_LEVEL = 2;
-/** Larger than the filtered noise of a phone at rest. */
-const DEADBAND_DEG = 1;
+/** Measured from the displayed whole degree. The excess over 0.5 absorbs sensor noise. */
+const DEADBAND_DEG = 0.95;
 
 export interface CompassReading {
   degrees: number;
@@ -41,7 +41,8 @@ export function isSignificantChange(
   return (
     displayed === null ||
     displayed.isAccurate !== reading.isAccurate ||
-    Math.abs(getAngleDifference(displayed.degrees, reading.degrees)) >=
-      DEADBAND_DEG
+    Math.abs(
+      getAngleDifference(Math.round(displayed.degrees), reading.degrees),
+    ) >= DEADBAND_DEG
   );
 }

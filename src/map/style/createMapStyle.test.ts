@@ -61,7 +61,7 @@ function findLineLayerIds(
 }
 
 describe.each(BASE_LAYERS)('the %s base layer', baseLayer => {
-  it.each([
+  test.each([
     ['light', false],
     ['light', true],
     ['dark', false],
@@ -72,7 +72,7 @@ describe.each(BASE_LAYERS)('the %s base layer', baseLayer => {
     ).toEqual([]);
   });
 
-  it.each(Object.keys(CONFIGURATION.sourceUrls))(
+  test.each(Object.keys(CONFIGURATION.sourceUrls))(
     'is valid without a URL for %s',
     sourceId => {
       const configuration = createConfiguration({[sourceId]: null});
@@ -83,7 +83,7 @@ describe.each(BASE_LAYERS)('the %s base layer', baseLayer => {
     },
   );
 
-  it('draws labels above every raster', () => {
+  test('draws labels above every raster', () => {
     const types = createStyle({baseLayer, traffic: true}).layers.map(
       layer => layer.type,
     );
@@ -95,11 +95,11 @@ describe.each(BASE_LAYERS)('the %s base layer', baseLayer => {
 });
 
 describe('sources', () => {
-  it('omits the sources that are not in use', () => {
+  test('omits the sources that are not in use', () => {
     expect(Object.keys(createStyle().sources)).toEqual(['normal']);
   });
 
-  it('treats a raster URL with {z} as a tile template', () => {
+  test('treats a raster URL with {z} as a tile template', () => {
     expect(createStyle({baseLayer: 'satellite'}).sources.satellite).toEqual({
       type: 'raster',
       tileSize: 256,
@@ -107,7 +107,7 @@ describe('sources', () => {
     });
   });
 
-  it('treats any other raster URL as TileJSON', () => {
+  test('treats any other raster URL as TileJSON', () => {
     expect(createStyle({baseLayer: 'terrain'}).sources.terrain).toEqual({
       type: 'raster',
       tileSize: 256,
@@ -115,7 +115,7 @@ describe('sources', () => {
     });
   });
 
-  it('omits labels without a glyphs URL', () => {
+  test('omits labels without a glyphs URL', () => {
     const style = createStyle({
       configuration: {...CONFIGURATION, glyphsUrl: null},
     });
@@ -128,7 +128,7 @@ describe('sources', () => {
 describe('roads', () => {
   const amber = MAP_PALETTES.light.mainRoad.fill;
 
-  it('draws tunnels under and bridges over surface roads', () => {
+  test('draws tunnels under and bridges over surface roads', () => {
     const layerIds = createStyle().layers.map(layer => layer.id);
 
     expect(layerIds.filter(id => /^road-.*-fill$/.test(id))).toEqual([
@@ -138,7 +138,7 @@ describe('roads', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [{}, 'surface'],
     [{brunnel: 'ford'}, 'surface'],
     [{brunnel: 'tunnel'}, 'tunnel'],
@@ -152,11 +152,11 @@ describe('roads', () => {
     ).toEqual([`road-${level}-casing`, `road-${level}-fill`]);
   });
 
-  it('has no amber roads under traffic', () => {
+  test('has no amber roads under traffic', () => {
     expect(JSON.stringify(createStyle({traffic: true}))).not.toContain(amber);
   });
 
-  it('keeps amber roads when traffic has no source', () => {
+  test('keeps amber roads when traffic has no source', () => {
     const configuration = createConfiguration({traffic: null});
 
     expect(
@@ -166,7 +166,7 @@ describe('roads', () => {
 });
 
 describe('boundaries at zoom 2', () => {
-  it.each([
+  test.each([
     [{admin_level: 2}, ['boundary-country']],
     [{admin_level: 2, disputed: 1}, ['boundary-state-or-disputed']],
     [{admin_level: 2, maritime: 1}, []],

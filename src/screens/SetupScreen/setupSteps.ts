@@ -22,7 +22,7 @@ export function getSetupSteps(grants: PermissionGrants): SetupStep[] {
         ? 'Allowed all the time'
         : 'Allowed while in use',
       deniedText: grants.approximateLocation
-        ? 'Approximate isn’t enough'
+        ? 'Precise location is off'
         : 'Not allowed yet',
     },
     {
