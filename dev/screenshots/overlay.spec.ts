@@ -67,6 +67,18 @@ const SCENARIOS: Record<string, Scenario> = {
     grants: {preciseLocation: false},
     runSteps: ({overlay}) => overlay.getByText('Location needed').waitFor(),
   },
+  'location-off': {
+    runSteps: preview => preview.togglePanelCheckbox('Location switched off'),
+  },
+  error: {
+    isServiceRunning: false,
+    async runSteps(preview) {
+      // Makes the attribution throw.
+      await preview.page.evaluate('String.prototype.lastIndexOf = null');
+      await preview.pressButton('Widget: stopped', preview.panel);
+      await preview.page.getByText('Tap to reload').waitFor();
+    },
+  },
   menu: {runSteps: preview => preview.openMenu()},
   'menu-free': {entitlement: {}, runSteps: preview => preview.openMenu()},
   traffic: {
@@ -130,7 +142,9 @@ for (const colorScheme of COLOR_SCHEMES) {
         }
         await runSteps(preview);
         await page.waitForTimeout(ANIMATION_DELAY_MS);
-        await preview.overlay.screenshot({path: `${OUTPUT_DIRECTORY}/${path}`});
+        await page
+          .locator('.overlay-window')
+          .screenshot({path: `${OUTPUT_DIRECTORY}/${path}`});
       });
     }
   }

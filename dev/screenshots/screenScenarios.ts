@@ -71,6 +71,9 @@ export const SCREEN_SCENARIOS: Record<string, Scenario> = {
   'home-hidden': {...RUNNING, windowState: {isHidden: true}},
   'home-stopped': {grants: {notifications: false, batteryExclusion: false}},
   'home-banners': {grants: createGrants(false)},
+  'home-location-off': {
+    runSteps: preview => preview.togglePanelCheckbox('Location switched off'),
+  },
   'other-app': {
     ...RUNNING,
     runSteps: preview =>
@@ -115,6 +118,14 @@ export const SCREEN_SCENARIOS: Record<string, Scenario> = {
   'premium-deactivate': {
     ...PREMIUM,
     runSteps: createPressSteps('Premium', 'Deactivate this device'),
+  },
+  error: {
+    ...PREMIUM,
+    async runSteps(preview) {
+      // Makes the license details throw.
+      await preview.page.evaluate('Date.prototype.toDateString = null');
+      await preview.pressButton('Premium');
+    },
   },
   'contact-errors': {runSteps: createPressSteps('Contact', 'Send')},
   'contact-copied': {

@@ -76,7 +76,7 @@ const Outline = styled.View<{$color: ColorName}>`
 const Input = styled.TextInput`
   flex: 1;
   min-width: 0;
-  min-height: ${({multiline}) => (multiline ? 148 : 50)}px;
+  min-height: ${({multiline}) => (multiline ? 120 : 50)}px;
   padding: 13px 14px;
   color: ${({theme}) => theme.colors.text};
   font-family: ${FONTS.regular};

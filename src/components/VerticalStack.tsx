@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 
 const VerticalStack = styled.View<{$gap: number}>`
+  flex-shrink: 1;
   gap: ${({$gap}) => $gap}px;
 `;
 

@@ -3,16 +3,13 @@ import type {ReactElement, ReactNode} from 'react';
 import type {ViewStyle} from 'react-native';
 import {ScrollView} from 'react-native';
 import Modal from 'react-native-modal';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import AppText from '@/components/AppText';
 import IconTile from '@/components/IconTile';
-import VerticalStack from '@/components/VerticalStack';
 import {GUTTER, MAX_CONTENT_WIDTH} from '@/constant/layout';
+import {useIsLandscape} from '@/hooks/useIsLandscape';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -35,30 +32,30 @@ export default function BottomSheet({
   children: ReactNode;
 }): ReactElement {
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const isLandscape = useIsLandscape();
   return (
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
       backdropOpacity={0.55}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
       style={MODAL_STYLE}>
       <Sheet testID="bottom-sheet" $insetBottom={insets.bottom}>
         <ScrollView>
-          <VerticalStack $gap={12}>
-            <IconTile icon={icon} color="brand" background="brandContainer" />
+          <Content>
+            {!isLandscape && (
+              <IconTile icon={icon} color="brand" background="brandContainer" />
+            )}
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
             {children}
-          </VerticalStack>
+          </Content>
         </ScrollView>
-        {buttons}
+        <Content>{buttons}</Content>
       </Sheet>
     </Modal>
   );
@@ -70,10 +67,15 @@ const Sheet = styled.View<{$insetBottom: number}>`
   width: 100%;
   max-width: ${MAX_CONTENT_WIDTH}px;
   max-height: 90%;
-  padding: 24px ${GUTTER}px ${({$insetBottom}) => $insetBottom + 12}px;
+  padding: 24px 0 ${({$insetBottom}) => $insetBottom + 12}px;
   border-top-width: 1px;
   border-color: ${({theme}) => theme.colors.border};
   border-top-left-radius: 24px;
   border-top-right-radius: 24px;
   background-color: ${({theme}) => theme.colors.background};
+`;
+
+const Content = styled.View`
+  gap: 12px;
+  padding: 0 ${GUTTER}px;
 `;

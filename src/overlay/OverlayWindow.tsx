@@ -36,7 +36,6 @@ export default function OverlayWindow(): ReactElement {
 }
 
 const Root = styled.View`
-  direction: ltr;
   flex: 1;
 `;
 

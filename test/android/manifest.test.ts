@@ -31,6 +31,14 @@ describe('AndroidManifest.xml', () => {
     expect(declaredNames).toEqual(findComponentClassNames());
   });
 
+  test('disables right-to-left layout, which would mirror the overlay', () => {
+    expect(manifest).toContain('android:supportsRtl="false"');
+  });
+
+  test('keeps the service when the task is swiped away', () => {
+    expect(manifest).toContain('android:stopWithTask="false"');
+  });
+
   test('has the permission for each foreground service type in use', () => {
     const usedTypes = findCaptures(
       readKotlin('notification/ForegroundNotification.kt'),

@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import Touchable from '@/components/Touchable';
 
 import OverlayMessage from './OverlayMessage';
+import WindowShell from './WindowShell';
 
 export default function OverlayErrorFallback({
   resetErrorBoundary,
@@ -14,11 +15,13 @@ export default function OverlayErrorFallback({
     <RetryButton
       aria-label="Map stopped. Tap to reload"
       onPress={() => resetErrorBoundary()}>
-      <OverlayMessage
-        icon={RotateCcw}
-        title="Map stopped"
-        hint="Tap to reload"
-      />
+      <WindowShell>
+        <OverlayMessage
+          icon={RotateCcw}
+          title="Map stopped"
+          hint="Tap to reload"
+        />
+      </WindowShell>
     </RetryButton>
   );
 }

@@ -22,10 +22,7 @@ export function getHelpText(
   return match({mode, touchLock: settings.touchLock})
     .with({mode: 'stopped'}, () => getStoppedText(grants))
     .with({mode: 'hidden'}, () => 'GPS is off until you show it again.')
-    .with(
-      {touchLock: true},
-      () => 'Touch lock is on. Hold the map to unlock it.',
-    )
+    .with({touchLock: true}, () => 'Touch lock is on. Hold the map to unlock.')
     .with({mode: 'paused'}, () => 'GPS is off. Tap the map to resume.')
     .with({mode: 'iconified'}, () => 'Tap the icon to bring the map back.')
     .with({mode: 'running'}, () => getTapText(settings))

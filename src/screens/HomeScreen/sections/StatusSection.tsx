@@ -1,6 +1,9 @@
 import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 
 import {
@@ -12,6 +15,7 @@ import PositionMarker from '@/assets/PositionMarker';
 import {overlayModeAtom} from '@/atoms/overlay';
 import AppText from '@/components/AppText';
 import type {ColorName} from '@/constant/color';
+import {clampNumber} from '@/domain/math';
 import type {OverlayMode} from '@/models/OverlayMode';
 import {OVERLAY_MODE_LABELS} from '@/models/OverlayMode';
 
@@ -23,22 +27,27 @@ const MODE_COLORS: Record<OverlayMode, ColorName> = {
   stopped: 'textSecondary',
 };
 
+const MIN_HEIGHT = 68;
 /** Ends below the default window, so that the window covers no control. */
-const PORTRAIT_HEIGHT = 228;
-const LANDSCAPE_HEIGHT = 88;
+const MAX_HEIGHT = 228;
+/** For the controls and the top of the first link, which shows that the screen scrolls. */
+const RESERVED_HEIGHT = 340;
 
 export default function StatusSection(): ReactElement {
   const mode = useAtomValue(overlayModeAtom);
   const {colorScheme} = useTheme();
-  const {width, height} = useSafeAreaFrame();
+  const {top, bottom} = useSafeAreaInsets();
+  const availableHeight =
+    useSafeAreaFrame().height - top - bottom - RESERVED_HEIGHT;
+  const height = clampNumber(availableHeight, MIN_HEIGHT, MAX_HEIGHT);
   const isActive = mode === 'running' || mode === 'iconified';
   const palettes = isActive ? ACTIVE_PALETTES : INACTIVE_PALETTES;
   return (
-    <Illustration $height={width > height ? LANDSCAPE_HEIGHT : PORTRAIT_HEIGHT}>
+    <Illustration $height={height}>
       <MapIllustration palette={palettes[colorScheme]} />
       {isActive && <TrackLine />}
       <MarkerLayer>
-        <PositionMarker size={80} isActive={isActive} />
+        <PositionMarker size={Math.min(80, height - 8)} isActive={isActive} />
       </MarkerLayer>
       <ModeBadge>
         <ModeDot $color={MODE_COLORS[mode]} />

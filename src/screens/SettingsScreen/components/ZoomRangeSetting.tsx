@@ -42,10 +42,6 @@ export default function ZoomRangeSetting(): ReactElement {
         icon={ZoomIn}
         title={LABEL}
         buttons={<Button label="Done" onPress={closeSheet} />}>
-        <AppText color="textSecondary">
-          Auto-zoom goes from 17 at walking pace to 13 on a motorway, and stays
-          within these limits.
-        </AppText>
         <View>
           <SliderSetting
             name="zoomMin"
@@ -58,6 +54,10 @@ export default function ZoomRangeSetting(): ReactElement {
             range={ZOOM_RANGE}
           />
         </View>
+        <AppText color="textSecondary">
+          Auto-zoom goes from 17 at walking pace to 13 on a motorway, and stays
+          within these limits.
+        </AppText>
       </BottomSheet>
     </>
   );
