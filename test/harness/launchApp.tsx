@@ -25,14 +25,20 @@ export function advanceTime(durationMs: number) {
 /** Starts a process and mounts its React roots as Android does. */
 export async function launchApp({
   hasActivity = true,
+  onAppCommit = () => {},
   ...options
-}: ProcessOptions & {hasActivity?: boolean} = {}) {
+}: ProcessOptions & {hasActivity?: boolean; onAppCommit?(): void} = {}) {
   await cleanupAsync();
   const {services, runtime} = startProcess(options);
   const commitCounts = {app: 0, overlay: 0};
   const renderRoots = (isActivityAlive: boolean) => (
     <View>
-      <Profiler id="app" onRender={() => (commitCounts.app += 1)}>
+      <Profiler
+        id="app"
+        onRender={() => {
+          commitCounts.app += 1;
+          onAppCommit();
+        }}>
         {isActivityAlive && <App runtime={runtime} />}
       </Profiler>
       <Profiler id="overlay" onRender={() => (commitCounts.overlay += 1)}>

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useDeferredValue} from 'react';
 
 import ScreenShell from '@/components/ScreenShell';
 
@@ -13,17 +14,23 @@ import UnitsSection from './sections/UnitsSection';
 import WindowSection from './sections/WindowSection';
 
 export default function SettingsScreen(): ReactElement {
+  // The sections below the first screenful render later, so the transition starts sooner.
+  const isFirstRender = useDeferredValue(false, true);
   return (
     <ScreenShell title="Settings" hasGutter={false}>
       <PreviewSection />
       <UnitsSection />
       <MapSection />
-      <WindowSection />
-      <ReadoutsSection />
-      <TapsSection />
-      <NotificationSection />
-      <StartupSection />
-      <AboutSection />
+      {!isFirstRender && (
+        <>
+          <WindowSection />
+          <ReadoutsSection />
+          <TapsSection />
+          <NotificationSection />
+          <StartupSection />
+          <AboutSection />
+        </>
+      )}
     </ScreenShell>
   );
 }
