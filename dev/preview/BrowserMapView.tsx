@@ -144,8 +144,9 @@ export default function BrowserMapView({
   );
 }
 
+/** Like the phone's map, it has `flex: 1` and no size of its own. */
 const CONTAINER_STYLE: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
+  flex: 1,
+  contain: 'size',
   overflow: 'hidden',
 };

@@ -37,7 +37,9 @@ export default function MapPanel(): ReactElement {
           key={reloadCount}
           fallback={null}
           onError={mapErrorHandler.handleRenderError}>
-          <LiveMap />
+          <Layer>
+            <LiveMap />
+          </Layer>
         </ErrorBoundary>
       )}
       {hasMap && !isLive && <Scrim />}
@@ -60,9 +62,12 @@ const Panel = styled.View`
   background-color: ${({theme}) => theme.colors.surface};
 `;
 
-const Scrim = styled.View`
+const Layer = styled.View`
   position: absolute;
   inset: 0;
+`;
+
+const Scrim = styled(Layer)`
   opacity: 0.45;
   background-color: ${({theme}) => theme.colors.background};
 `;

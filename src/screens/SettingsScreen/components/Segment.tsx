@@ -43,7 +43,6 @@ export default function Segment({
 }
 
 const Container = styled(Touchable)`
-  flex-grow: 1;
   flex-direction: row;
   align-items: center;
   justify-content: center;
