@@ -1,5 +1,6 @@
 import {act} from '@testing-library/react-native';
 
+import {COMPASS_MODE, IDLE_STATES} from '../harness/budgetScenarios';
 import {dragOverlay, dragResizeHandle, startTouch} from '../harness/gestures';
 import {launchApp} from '../harness/launchApp';
 import {
@@ -14,8 +15,6 @@ import {
   generateParking,
   generateRest,
 } from '../harness/tracks';
-
-const COMPASS_MODE = {settings: {directionMode: 'compass'}};
 
 test.each([
   ['a drive', 'notifications', 0.35, generateDrive, {}],
@@ -73,11 +72,7 @@ test.each([
   expect(measureWork(app, () => performGesture(-60, 60)).storageWrites).toBe(1);
 });
 
-describe.each([
-  ['paused', host => host.emitCommand('pause')],
-  ['hidden', host => host.emitCommand('hide')],
-  ['the screen is off', host => host.emitScreenState(false)],
-])('while %s', (_state, enterState) => {
+describe.each(IDLE_STATES)('in the state "%s"', (_state, enterState) => {
   async function launchIdleApp() {
     const app = await launchApp({...COMPASS_MODE, hasActivity: false});
     playTrack(app, generateCompassWalk(), 3);

@@ -73,10 +73,10 @@ for (const [pointerType, createPointer] of Object.entries(POINTER_FACTORIES)) {
       preview,
       page,
     }) => {
-      await pointer.pressAt(await preview.getOverlayCenter());
+      await pointer.pressPointer(await preview.getOverlayCenter());
       await page.clock.resume();
       await expect(preview.overlay.getByTestId('overlay-menu')).toBeVisible();
-      await pointer.release();
+      await pointer.releasePointer();
       await expect(preview.overlay.getByTestId('overlay-menu')).toBeVisible();
     });
   });

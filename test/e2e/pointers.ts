@@ -3,16 +3,16 @@ import type {Page} from '@playwright/test';
 import type {Point} from '@/models/Geometry';
 
 export interface Pointer {
-  pressAt(point: Point): Promise<unknown>;
-  moveTo(point: Point): Promise<unknown>;
-  release(): Promise<unknown>;
+  pressPointer(point: Point): Promise<unknown>;
+  movePointer(point: Point): Promise<unknown>;
+  releasePointer(): Promise<unknown>;
 }
 
 export async function createMousePointer({mouse}: Page): Promise<Pointer> {
   return {
-    pressAt: ({x, y}) => Promise.all([mouse.move(x, y), mouse.down()]),
-    moveTo: ({x, y}) => mouse.move(x, y),
-    release: () => mouse.up(),
+    pressPointer: ({x, y}) => Promise.all([mouse.move(x, y), mouse.down()]),
+    movePointer: ({x, y}) => mouse.move(x, y),
+    releasePointer: () => mouse.up(),
   };
 }
 
@@ -22,15 +22,15 @@ export async function createTouchPointer(page: Page): Promise<Pointer> {
   const dispatchTouch = (type, ...touchPoints) =>
     session.send('Input.dispatchTouchEvent', {type, touchPoints});
   return {
-    pressAt: point => dispatchTouch('touchStart', point),
-    moveTo: point => dispatchTouch('touchMove', point),
-    release: () => dispatchTouch('touchEnd'),
+    pressPointer: point => dispatchTouch('touchStart', point),
+    movePointer: point => dispatchTouch('touchMove', point),
+    releasePointer: () => dispatchTouch('touchEnd'),
   };
 }
 
 export async function tapPoint(pointer: Pointer, point: Point) {
-  await pointer.pressAt(point);
-  await pointer.release();
+  await pointer.pressPointer(point);
+  await pointer.releasePointer();
 }
 
 export async function dragPoint(
@@ -40,11 +40,11 @@ export async function dragPoint(
   dx: number,
   dy: number,
 ) {
-  await pointer.pressAt({x, y});
+  await pointer.pressPointer({x, y});
   for (const progress of [0.5, 1]) {
     // PanResponder ignores a move with the timestamp of the previous one.
     await page.clock.runFor(16);
-    await pointer.moveTo({x: x + dx * progress, y: y + dy * progress});
+    await pointer.movePointer({x: x + dx * progress, y: y + dy * progress});
   }
-  await pointer.release();
+  await pointer.releasePointer();
 }
